@@ -49,10 +49,11 @@ const THIN_TRUNK = toRows(`
 `);
 
 const MANGO = toRows(`
-  .89
-  788
-  778
-  77.
+  .89.
+  7889
+  7788
+  7784
+  .44.
 `);
 
 const PITANGA = toRows(`
@@ -67,8 +68,8 @@ function repeat(rows: Rows, ...places: [left: number, top: number][]): Layer[] {
 export const MANGO_TREE = outlined(
   stack(26, 24, [
     { rows: THICK_TRUNK, left: 7, top: 14 },
-    ...repeat(BOUGH, [7, 0], [2, 3], [12, 3], [0, 8], [14, 8], [7, 7]),
-    ...repeat(MANGO, [13, 2], [6, 5], [19, 6], [12, 9], [3, 11], [19, 12]),
+    ...repeat(BOUGH, [5, 0], [9, 0], [0, 4], [14, 4], [1, 8], [13, 8], [7, 6]),
+    ...repeat(MANGO, [14, 2], [6, 4], [20, 6], [11, 8], [4, 11], [17, 11]),
   ]),
   PALETTE,
 );
@@ -76,8 +77,8 @@ export const MANGO_TREE = outlined(
 export const PITANGA_TREE = outlined(
   stack(18, 18, [
     { rows: THIN_TRUNK, left: 6, top: 12 },
-    ...repeat(BOUGH, [3, 0], [0, 4], [6, 4]),
-    ...repeat(PITANGA, [10, 2], [5, 4], [14, 6], [2, 8], [9, 8]),
+    ...repeat(BOUGH, [2, 0], [4, 0], [0, 3], [6, 3], [3, 4]),
+    ...repeat(PITANGA, [10, 2], [5, 4], [14, 6], [3, 8], [9, 8]),
   ]),
   PALETTE,
 );
