@@ -6,6 +6,9 @@ export const idField = z.guid().check(z.toLowerCase());
 export const latField = z.number().check(z.gte(-90), z.lte(90));
 export const lngField = z.number().check(z.gte(-180), z.lte(180));
 export const pointField = z.object({ lat: latField, lng: lngField });
+export const geohashField = z
+  .string()
+  .check(z.trim(), z.toLowerCase(), z.regex(/^[\db-hjkmnp-z]{1,12}$/, 'expected a geohash'));
 
 /** Chosen by the sender, so that a request sent twice creates one thing. */
 export const clientIdField = z
@@ -26,7 +29,7 @@ export const textField = (min: number, max: number) => typedField(cleanText, min
 const toNumber = (text: string) => (text.trim() === '' ? NaN : Number(text));
 
 /** A number as it arrives in a query string. */
-export function queryNumber(field: z.ZodMiniNumber<number>) {
+export function queryNumber(field: z.core.$ZodType<number, number>) {
   return z.pipe(z.pipe(z.string(), z.transform(toNumber)), field);
 }
 

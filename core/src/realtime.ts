@@ -10,4 +10,7 @@ export interface ServerEvents extends ThreadEvents, PresenceEvents {
   refresh: () => void;
 }
 
-export type AppEvents = PresenceRequests;
+export interface AppEvents extends PresenceRequests {
+  /** Asks for `walk:changed` of a walk that the walker is looking at without attending. */
+  'walk:watch': (walk: { walkId: string }) => void;
+}
