@@ -1,0 +1,68 @@
+import { groupByGrid, mergeCluster } from '@frutear/core/clusters';
+import type { Box } from '@frutear/core/geo';
+import type { TreeCluster } from '@frutear/core/trees';
+import { and, sql } from 'drizzle-orm';
+import type { Queryable } from '../../db/connection';
+import { trees, treeTallies } from '../../db/schema/trees';
+import { boxWidth, cellsCovering, coverSize } from '../places/geohashCover';
+import { treeOnMap, treeShunnedBy } from '../visibility';
+import { ALL_SPECIES, TALLY_LENGTHS } from './tallies';
+import { ofSpecies, viewer } from './treeSql';
+
+const MOST_CELLS = 1200;
+const CLUSTERS_ALONG_A_VIEW = 9;
+
+/** Counts the trees that a viewer sees in each geohash cell that touches a box. */
+export function createCellCounter(db: Queryable) {
+  const everyones = db
+    .select({
+      cell: treeTallies.cell,
+      count: treeTallies.count,
+      latSum: treeTallies.latSum,
+      lngSum: treeTallies.lngSum,
+    })
+    .from(treeTallies)
+    .where(
+      sql`${treeTallies.kind} = any(${sql.placeholder('kinds')}) and ${treeTallies.cell} = any(${sql.placeholder('cells')})`,
+    );
+  const lessTheShunned = db
+    .select({
+      cell: sql<string>`left(${trees.geohash}, ${sql.placeholder('length')})`,
+      count: sql<number>`-1`,
+      latSum: sql<number>`-${trees.lat}`,
+      lngSum: sql<number>`-${trees.lng}`,
+    })
+    .from(trees)
+    .where(and(treeOnMap, treeShunnedBy(viewer), ofSpecies));
+  const parts = everyones.unionAll(lessTheShunned).as('parts');
+  const count = sql<number>`sum(${parts.count})::int`;
+  const query = db
+    .select({
+      cell: parts.cell,
+      count,
+      lat: sql<number>`sum(${parts.latSum}) / ${count}`,
+      lng: sql<number>`sum(${parts.lngSum}) / ${count}`,
+    })
+    .from(parts)
+    .groupBy(parts.cell)
+    .having(sql`${count} > 0`)
+    .prepare('tree_counts_by_cell');
+
+  return (viewerId: string, box: Box, speciesIds: string[] | null) => {
+    const length = TALLY_LENGTHS.findLast((candidate) => coverSize(box, candidate) <= MOST_CELLS)!;
+    return query.execute({
+      viewerId,
+      speciesIds,
+      length,
+      kinds: speciesIds ?? [ALL_SPECIES],
+      cells: cellsCovering(box, length),
+    });
+  };
+}
+
+export function clustersFor(box: Box, cells: TreeCluster[]): TreeCluster[] {
+  const span = Math.max(boxWidth(box), box.north - box.south, 0.001);
+  // A power of two, so that a small change in the view's size leaves the grid alone.
+  const step = 2 ** Math.round(Math.log2(span / CLUSTERS_ALONG_A_VIEW));
+  return groupByGrid(cells, step).map(mergeCluster);
+}
