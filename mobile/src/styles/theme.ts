@@ -24,8 +24,8 @@ export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? dark : light;
 }
 
-/** Builds a style sheet for each scheme once, and returns the hook that picks between them. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+/** Creates the light and dark style sheets once. Returns a hook that selects the active one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ) {
   const lightSheet = StyleSheet.create(build(light));

@@ -7,6 +7,8 @@ export const lightColours = {
   controlLine: '#C3D2C3',
   fieldLine: '#84978A',
   scrim: 'rgba(12, 28, 14, 0.5)',
+  floating: 'rgba(22, 74, 36, 0.94)',
+  onFloating: '#FFFFFF',
 
   text: '#1B1B1B',
   heading: '#16391A',
@@ -25,6 +27,9 @@ export const lightColours = {
   dangerSoft: '#FDECEA',
   warning: '#6B4A00',
   warningSoft: '#FFF3D6',
+
+  /** Sprites have dark outlines, so this stays light in both schemes. */
+  spriteBackground: '#E3F1E3',
 };
 
 export type Colours = typeof lightColours;
@@ -38,6 +43,8 @@ export const darkColours: Colours = {
   controlLine: '#435645',
   fieldLine: '#6E8671',
   scrim: 'rgba(0, 0, 0, 0.62)',
+  floating: 'rgba(22, 74, 36, 0.94)',
+  onFloating: '#FFFFFF',
 
   text: '#EDF2ED',
   heading: '#DFF1DF',
@@ -55,13 +62,14 @@ export const darkColours: Colours = {
   dangerSoft: '#41201D',
   warning: '#F5D27F',
   warningSoft: '#3A2F12',
+
+  spriteBackground: '#C5DCC2',
 };
 
 /** The map is drawn in daylight under both schemes, so what lies on it keeps one set of colours. */
 export const mapColours = {
   ground: '#CDE6B5',
-  pill: 'rgba(22, 74, 36, 0.92)',
-  onPill: '#FFFFFF',
+
   marker: '#FFFFFF',
   markerLine: '#1B5E20',
   label: '#1B1B1B',

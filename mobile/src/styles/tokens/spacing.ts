@@ -8,3 +8,11 @@ export const size = {
   column: 640,
   dialog: 420,
 } as const;
+
+/** A centered column that is `size.column` wide at most. */
+export const contentColumn = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: size.column,
+  paddingHorizontal: space.md,
+} as const;
