@@ -1,0 +1,54 @@
+import type { TreeMarker } from '@frutear/core/trees';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useCatalogue } from '../../hooks/species/useCatalogue';
+import { createThemedStyles } from '../../styles/theme';
+import { Typography } from '../base/Typography';
+
+/** Lists the letter of each species in `trees`. */
+export function LetterLegend({ trees }: { trees: TreeMarker[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { allSpecies, getSpeciesName } = useCatalogue();
+  const speciesIds = new Set(trees.map(({ speciesId }) => speciesId));
+  const entries = allSpecies
+    .filter(({ id }) => speciesIds.has(id))
+    .sort((a, b) => a.letter.localeCompare(b.letter));
+  if (entries.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('map.legend')}
+      tabIndex={0}
+      style={styles.legend}
+      contentContainerStyle={styles.entries}
+    >
+      {entries.map(({ id, letter }) => (
+        <Typography key={id} variant="caption" style={styles.entry}>
+          <Typography variant="label" colour="accent">
+            {letter}
+          </Typography>{' '}
+          {getSpeciesName(id)}
+        </Typography>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours, radius, shadow, size, space }) => ({
+  legend: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    backgroundColor: colours.surface,
+    borderRadius: radius.panel,
+    boxShadow: shadow.card,
+  },
+  entries: {
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+  },
+  entry: { flexShrink: 0 },
+}));
