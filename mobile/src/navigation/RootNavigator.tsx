@@ -1,0 +1,28 @@
+import { lazy, Suspense } from 'react';
+import { CrashBoundary } from '../components/base/CrashBoundary';
+import { LoadingState } from '../components/base/EmptyState';
+import { CurrentUserContext } from '../hooks/account/useCurrentUser';
+import { restartApp } from '../lib/restartApp';
+import { useProfileStore, useSessionStore } from '../stores/session';
+import { GuestNavigator } from './GuestNavigator';
+
+// A separate chunk on the web, so that the sign-in screen loads without the map and Reanimated.
+const SignedInApp = lazy(() => import('./SignedInApp'));
+
+export function RootNavigator() {
+  const session = useSessionStore((state) => state.session);
+  const user = useProfileStore((state) => state.user);
+  return (
+    <CrashBoundary onReset={restartApp}>
+      {session && user ? (
+        <Suspense fallback={<LoadingState />}>
+          <CurrentUserContext value={user}>
+            <SignedInApp key={user.id} session={session} />
+          </CurrentUserContext>
+        </Suspense>
+      ) : (
+        <GuestNavigator />
+      )}
+    </CrashBoundary>
+  );
+}
