@@ -27,9 +27,10 @@ export function GpsPanel() {
       <Button
         shape="icon"
         variant="floating"
-        icon={isOpen ? 'close' : 'satellite-variant'}
+        icon={isOpen ? 'chevron-right' : 'chevron-left'}
         label="Development GPS panel"
         onPress={() => setIsOpen(!isOpen)}
+        style={styles.handle}
       />
       {isOpen && (
         <Card style={styles.card}>
@@ -73,10 +74,12 @@ const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
     top: '30%',
-    right: 4,
+    right: 0,
     alignItems: 'flex-end',
     gap: 4,
     pointerEvents: 'box-none',
   },
+  // Fits the screens' side margin, so that it covers no control.
+  handle: { width: 16, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   card: { width: 240 },
 });

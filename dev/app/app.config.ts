@@ -1,1 +1,4 @@
-export { default } from '../../mobile/app.config.ts';
+// Expo transpiles only this file, so importing another TypeScript file needs a require hook.
+import 'tsx/cjs';
+
+export { default } from '../../mobile/app.config';

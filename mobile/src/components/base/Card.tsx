@@ -20,5 +20,5 @@ const useStyles = createThemedStyles(({ colours, radius, shadow, space }) => ({
     boxShadow: shadow.card,
     padding: space.md,
   },
-  spaced: { gap: space.xs },
+  spaced: { gap: space.xs + 2 },
 }));

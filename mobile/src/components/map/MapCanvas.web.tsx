@@ -7,6 +7,9 @@ import { type Viewport, ZOOM } from '../../lib/map/viewport';
 import { LeafletTiles } from './LeafletTiles';
 import type { MapCanvasProps, MapFit } from './mapContract';
 
+// With whole zoom levels a fitted route can fill as little as half of the map.
+const FITTED_ZOOM_SNAP = 0.25;
+
 function readViewport(map: LeafletMap): Viewport {
   const bounds = map.getBounds();
   const { lat, lng } = map.getCenter().wrap();
@@ -64,13 +67,14 @@ function MapController({ ref, fit, onPress, onViewportChange }: MapCanvasProps) 
 }
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { initialCamera, tileStyle, isOnline, isStatic, children } = props;
+  const { initialCamera, fit, tileStyle, isOnline, isStatic, children } = props;
   return (
     <MapContainer
       center={initialCamera.center}
       zoom={initialCamera.zoom}
       minZoom={ZOOM.min}
       maxZoom={ZOOM.max}
+      zoomSnap={fit ? FITTED_ZOOM_SNAP : 1}
       attributionControl={false}
       zoomControl={false}
       trackResize={false}

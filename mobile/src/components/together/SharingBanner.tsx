@@ -7,7 +7,7 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { useWalk } from '../../hooks/walks/useWalk';
 import { getServerTimeMs } from '../../lib/serverTime';
 import { showToast } from '../../lib/toast';
-import { setSharingWalk } from '../../stores/sharing';
+import { setSharingWalk, useSharingHistoryStore } from '../../stores/sharing';
 import { useTheme } from '../../styles/theme';
 import { contentColumn } from '../../styles/tokens/spacing';
 import { Button } from '../base/Button';
@@ -31,6 +31,8 @@ export function SharingBanner({ walkId }: { walkId: string }) {
   );
   useEffect(() => {
     if (isAllowed) return;
+    // The server has already stopped it, so no stop request is needed.
+    useSharingHistoryStore.setState({ enabledWalkId: null });
     setSharingWalk(null);
     showToast(t('together.stopped'));
   }, [isAllowed, t]);

@@ -13,7 +13,7 @@ import { PinMarker } from '../map/PinMarker';
 import { TileMap, type TileMapProps } from '../map/TileMap';
 
 const STOP_MARKER_SIZE = 54;
-const DEFAULT_PADDING = { top: 56, right: 30, bottom: 36, left: 30 };
+const DEFAULT_PADDING = { top: 44, right: 30, bottom: 30, left: 30 };
 // Limits the zoom for a very short route.
 const MIN_FIT_RADIUS_M = 60;
 

@@ -21,7 +21,9 @@ export function StopRow({ stop, allStops, legsM, children }: StopRowProps) {
   const { getSpeciesName } = useCatalogue();
   const leading = (
     <Row>
-      <Typography variant="strong">{allStops.indexOf(stop) + 1}</Typography>
+      <Typography variant="strong" style={{ fontVariant: ['tabular-nums'] }}>
+        {allStops.indexOf(stop) + 1}
+      </Typography>
       {stop.available && <FruitIcon speciesId={stop.speciesId} scale={1.5} />}
     </Row>
   );

@@ -10,7 +10,7 @@ import { Card } from '../base/Card';
 import { FactRow } from '../base/FactRow';
 import { RouteMap } from './RouteMap';
 
-const MAP_STYLE = { height: 220, borderRadius: radius.card };
+const MAP_STYLE = { height: 270, borderRadius: radius.card };
 
 interface WalkOverviewProps {
   schedule: WalkSchedule;

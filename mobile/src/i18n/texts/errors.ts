@@ -41,7 +41,7 @@ export const errorTexts = defineTexts<Record<FailureCode, string>>(
     too_many_guesses: 'Too many wrong codes were tried for this address.',
     mail_unavailable: "We couldn't send the e-mail just now. Try again in a moment.",
     no_route: 'No walking route was found.',
-    own_tree: 'You marked this tree, so others confirm it.',
+    own_tree: 'Others confirm your trees.',
     duplicate_tree: 'A tree with this fruit is already marked within 5 m.',
     already_confirmed: 'You confirmed this tree in the last 7 days.',
     too_far: 'Get within 50 m.',

@@ -11,6 +11,7 @@ import { QueryFallback } from '../../components/base/QueryFallback';
 import { Footer, Screen, ScrollBody } from '../../components/base/Screen';
 import { SpeciesHeader } from '../../components/species/SpeciesHeader';
 import { ConfirmTreeButton } from '../../components/trees/ConfirmTreeButton';
+import { TreeLocationMap } from '../../components/trees/TreeLocationMap';
 import { TreePhotoSection } from '../../components/trees/TreePhotoSection';
 import { useTree } from '../../hooks/trees/useTree';
 import { useSafetyActions } from '../../hooks/useSafetyActions';
@@ -108,6 +109,7 @@ function TreeDetails({ tree }: { tree: Tree }) {
           )}
         </Card>
         <TreePhotoSection tree={tree} />
+        <TreeLocationMap tree={tree} />
         <LinkRow
           title={t('tree.aboutFruit')}
           onPress={() => navigation.navigate('Species', { speciesId: tree.speciesId })}
