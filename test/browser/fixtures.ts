@@ -18,6 +18,7 @@ function collectConsoleProblems(context, consoleProblems) {
 
 /** Every test gets its own backend, and fails if the app logs an error or a warning. */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   async backend({}, provide) {
     const backend = await startBackend();
     await provide(backend);

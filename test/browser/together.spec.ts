@@ -79,6 +79,14 @@ test.describe('with two attendees sharing', () => {
   });
 });
 
+test('a stationary device keeps publishing its position', async ({ backend, openApp, user }) => {
+  const walk = await backend.createLiveWalk(user);
+  const positions = [];
+  backend.getModules().context.events.on('position', (position) => positions.push(position));
+  await startSharing(openApp, user, walk);
+  await expect.poll(() => positions.length, { timeout: 60_000 }).toBeGreaterThanOrEqual(3);
+});
+
 test('before the start the switch is disabled and says when it opens', async ({
   backend,
   openApp,

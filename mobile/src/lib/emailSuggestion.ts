@@ -15,9 +15,11 @@ const BRAZILIAN_TLDS = ['br', 'com.br', 'edu.br', 'gov.br', 'net.br', 'org.br'];
 
 /** Returns the corrected address when the domain of `email` is a likely typo. */
 export function suggestEmail(email: string): string | undefined {
-  return run({
+  const suggestion = run({
     email,
     domains: [...POPULAR_DOMAINS, ...BRAZILIAN_DOMAINS],
     topLevelDomains: [...POPULAR_TLDS, ...BRAZILIAN_TLDS],
   })?.full;
+  // The library maps any unlisted TLD to a listed one, such as ".dev" to ".de".
+  return suggestion && /\.com(\.br)?$/.test(suggestion) ? suggestion : undefined;
 }

@@ -37,7 +37,9 @@ export function useTreeConfirmation(tree: Tree) {
     return isOnline ? getFreshFixObstacle(tree, lastFix) : 'offline';
   });
 
+  const mutationKey = ['confirmation', tree.id];
   const mutation = useMutation({
+    mutationKey,
     async mutationFn() {
       await requirePrecisePermission(location);
       const fix = await location.readFix();
@@ -58,9 +60,10 @@ export function useTreeConfirmation(tree: Tree) {
     },
   });
 
-  return {
-    disabledReason,
-    isConfirming: mutation.isPending,
-    requestConfirmation: () => mutation.mutate(),
-  };
+  function requestConfirmation() {
+    // The second press of a double tap can arrive before `isPending` has disabled the button.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate();
+  }
+
+  return { disabledReason, isConfirming: mutation.isPending, requestConfirmation };
 }
