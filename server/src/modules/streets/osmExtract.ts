@@ -3,6 +3,7 @@ import { cleanLine } from '@frutear/core/text';
 import type { FeatureKind, Position, StreetFeature } from '../../db/schema/geography';
 import { type OsmElement, scanOsmFile } from './osmFile';
 import { featureKind } from './osmTags';
+import { SerializedList } from './serializedList';
 import { isArea } from './squares';
 
 /** A feature whose lines are still node ids. */
@@ -14,19 +15,27 @@ interface Outline {
 
 const PASSES = 3;
 
-/** The positions of just the nodes that the outlines name, in typed arrays: a city has millions. */
-function nodeTable(outlines: Outline[]) {
-  const lines = outlines.flatMap((outline) => outline.lines);
-  const named = new Float64Array(lines.reduce((sum, line) => sum + line.length, 0));
-  let filled = 0;
-  for (const line of lines) {
-    named.set(line, filled);
-    filled += line.length;
+/** The sorted, distinct ids of the nodes that `outlines` reference. */
+function collectNodeIds(outlines: Iterable<Outline>): Float64Array {
+  let referenceCount = 0;
+  for (const { lines } of outlines) for (const line of lines) referenceCount += line.length;
+
+  const references = new Float64Array(referenceCount);
+  let offset = 0;
+  for (const { lines } of outlines) {
+    for (const line of lines) {
+      references.set(line, offset);
+      offset += line.length;
+    }
   }
-  const ids = named.sort().filter((id, index) => id !== named[index - 1]);
+  return references.sort().filter((id, index) => id !== references[index - 1]);
+}
+
+/** Maps each of the sorted `ids` to a position. It uses typed arrays because a city has millions. */
+function createNodeTable(ids: Float64Array) {
   const degrees = new Float64Array(ids.length * 2).fill(NaN);
 
-  function slotOf(id: number): number {
+  function findOffset(id: number): number {
     let low = 0;
     for (let high = ids.length; low < high;) {
       const middle = (low + high) >>> 1;
@@ -38,12 +47,12 @@ function nodeTable(outlines: Outline[]) {
 
   return {
     set(id: number, position: Position) {
-      const slot = slotOf(id);
-      if (slot >= 0) degrees.set(position, slot);
+      const offset = findOffset(id);
+      if (offset >= 0) degrees.set(position, offset);
     },
     get(id: number): Position | undefined {
-      const slot = slotOf(id);
-      return Number.isNaN(degrees[slot]) ? undefined : [degrees[slot]!, degrees[slot + 1]!];
+      const offset = findOffset(id);
+      return Number.isNaN(degrees[offset]) ? undefined : [degrees[offset]!, degrees[offset + 1]!];
     },
   };
 }
@@ -74,17 +83,17 @@ function splitAtGaps(positions: (Position | undefined)[]): Position[][] {
   return parts.filter((part) => part.length > 1);
 }
 
-function* placeOutlines(
-  outlines: Outline[],
-  nodes: ReturnType<typeof nodeTable>,
+function* resolveOutlines(
+  outlines: Iterable<Outline>,
+  nodes: ReturnType<typeof createNodeTable>,
 ): Generator<StreetFeature> {
   for (const outline of outlines) {
-    const placed = outline.lines.map((line) => line.map(nodes.get));
+    const resolvedLines = outline.lines.map((line) => line.map(nodes.get));
     const lines = isArea(outline)
-      ? placed
+      ? resolvedLines
           .map((ring) => ring.filter((position) => position !== undefined))
           .filter((ring) => ring.length > 2)
-      : placed.flatMap(splitAtGaps);
+      : resolvedLines.flatMap(splitAtGaps);
     if (lines.length > 0) yield { ...outline, lines };
   }
 }
@@ -110,7 +119,7 @@ export async function readExtract(
   const memberWays = new Map(
     multipolygons.flatMap(({ wayIds }) => wayIds.map((id): [number, number[]] => [id, []])),
   );
-  const outlines: Outline[] = [];
+  const outlines = new SerializedList<Outline>();
   await scan((element) => {
     if (element.type !== 'way') return;
     const { id, refs, tags } = element;
@@ -122,9 +131,9 @@ export async function readExtract(
     outlines.push({ kind, lines: closeRings(wayIds.map((id) => memberWays.get(id) ?? [])) });
   }
 
-  const nodes = nodeTable(outlines);
+  const nodes = createNodeTable(collectNodeIds(outlines));
   await scan((element) => {
     if (element.type === 'node') nodes.set(element.id, [element.lon, element.lat]);
   });
-  return { [Symbol.iterator]: () => placeOutlines(outlines, nodes) };
+  return { [Symbol.iterator]: () => resolveOutlines(outlines, nodes) };
 }
