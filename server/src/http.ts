@@ -27,15 +27,7 @@ export function createHttpApp(modules: Modules) {
     .set('trust proxy', config.TRUST_PROXY)
     .disable('etag')
     .disable('x-powered-by');
-  app.use(
-    helmet({
-      contentSecurityPolicy: false,
-      crossOriginResourcePolicy: { policy: 'cross-origin' },
-      // OpenStreetMap's tile policy asks for a Referer.
-      referrerPolicy: { policy: 'strict-origin' },
-    }),
-    compression(),
-  );
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), compression());
   app.get('/', (_req, res) => res.redirect('/app'));
   app.use('/app', webAppRoutes(config));
 

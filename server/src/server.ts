@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { Config } from './config';
 import { OperatorError } from './errors';
 import { createHttpApp } from './http';
+import { createHttpServer } from './httpServer';
 import { createModules } from './modules';
 import { startBackgroundWork } from './modules/background';
 import { relayPositions } from './realtime/positions';
@@ -31,8 +31,7 @@ export async function startServer(config: Config, services: Services) {
     limits: createLimits(store.pool, keyOf),
   });
 
-  // Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection.
-  const httpServer = createServer({ keepAliveTimeout: 65_000 }, createHttpApp(modules));
+  const httpServer = createHttpServer(createHttpApp(modules));
   const sockets = openSockets(httpServer, modules);
   relayUpdates(sockets, modules);
   const stopPositions = relayPositions(sockets, modules);

@@ -8,11 +8,15 @@ const WEB_EXPORT = fileURLToPath(new URL('../../../mobile/dist/web/', import.met
 export function webAppRoutes({ PUBLIC_URL, EXPO_PUBLIC_SENTRY_DSN }: Config) {
   const origins = (...urls: (string | undefined)[]) =>
     urls.flatMap((url) => (url ? new URL(url).origin : []));
-  const policy = helmet.contentSecurityPolicy({
-    directives: {
-      imgSrc: ["'self'", 'data:', 'blob:', ...origins(PUBLIC_URL)],
-      connectSrc: ["'self'", 'data:', 'blob:', ...origins(EXPO_PUBLIC_SENTRY_DSN)],
-      upgradeInsecureRequests: null,
+  const securityHeaders = helmet({
+    // OpenStreetMap's tile policy requires a Referer.
+    referrerPolicy: { policy: 'strict-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:', ...origins(PUBLIC_URL)],
+        connectSrc: ["'self'", 'data:', 'blob:', ...origins(EXPO_PUBLIC_SENTRY_DSN)],
+        upgradeInsecureRequests: null,
+      },
     },
   });
   // These files have their content's hash in their names.
@@ -20,7 +24,7 @@ export function webAppRoutes({ PUBLIC_URL, EXPO_PUBLIC_SENTRY_DSN }: Config) {
     express.static(WEB_EXPORT + folder, { immutable: true, maxAge: '1y', fallthrough: false });
 
   return Router()
-    .use(policy)
+    .use(securityHeaders)
     .use('/_expo', forGood('_expo'))
     .use('/assets', forGood('assets'))
     .use(express.static(WEB_EXPORT, { redirect: false }))

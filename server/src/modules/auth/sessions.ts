@@ -1,6 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@frutear/core/time';
+import DataLoader from 'dataloader';
 import { and, eq, lte, sql } from 'drizzle-orm';
+import { matchAnyText } from '../../db/arrayMatch';
 import type { Queryable, Transaction } from '../../db/connection';
 import { sessions } from '../../db/schema/accounts';
 import { Refusal } from '../../errors';
@@ -44,15 +46,24 @@ export async function clearLapsedSessions({ db, clock }: Store) {
 }
 
 export function createSessions({ db, transaction, clock }: Store) {
-  const byToken = db
-    .select({ id: sessions.id, userId: sessions.userId, lastUsedAt: sessions.lastUsedAt })
+  const sessionsQuery = db
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_by_token');
+    .where(matchAnyText(sessions.tokenHash, 'tokenHashes'))
+    .prepare('sessions_by_token_hash');
+
+  // Look-ups from one event-loop iteration share a query. Nothing is cached, so revocation is immediate.
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await sessionsQuery.execute({ tokenHashes });
+      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
 
   return {
     async authenticate(token: string | undefined): Promise<Session> {
-      const [session] = token ? await byToken.execute({ tokenHash: hashToken(token) }) : [];
+      const session = token ? await sessionLoader.load(hashToken(token)) : undefined;
       const now = clock.now();
       const idleMs = now.getTime() - (session?.lastUsedAt.getTime() ?? 0);
       if (!session || idleMs >= LAPSES_AFTER_MS) throw new Refusal('unauthenticated');

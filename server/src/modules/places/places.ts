@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { cityOutlines, type Position } from '../../db/schema/geography';
 import type { Context } from '../../services/context';
 import { rememberUntil } from '../../services/remember';
-import { likeliestCity } from './gazetteer';
+import { findLikeliestCity } from './gazetteer';
 import { instantOf, monthAt, timeZoneAt, utcOffsetMin } from './localTime';
 
 /** Even-odd over all rings, which is right for holes and for outlying parts alike. */
@@ -39,7 +39,7 @@ export function createPlaces({ db, events, clock }: Context) {
     for (const outline of (await outlines()).filter((box) => boxHolds(box, point))) {
       if (ringsHold((await ringsById.fetch(outline.id)) ?? [], point)) return outline.name;
     }
-    return likeliestCity(point);
+    return findLikeliestCity(point);
   }
 
   /** Now, or when the place's clocks show `wall`. */

@@ -36,27 +36,33 @@ export function createCellCounter(db: Queryable) {
     .where(and(treeOnMap, treeShunnedBy(viewer), ofSpecies));
   const parts = everyones.unionAll(lessTheShunned).as('parts');
   const count = sql<number>`sum(${parts.count})::int`;
-  const query = db
+  const cellCounts = db
     .select({
       cell: parts.cell,
-      count,
-      lat: sql<number>`sum(${parts.latSum}) / ${count}`,
-      lng: sql<number>`sum(${parts.lngSum}) / ${count}`,
+      count: sql`${count}`.as('count'),
+      lat: sql`sum(${parts.latSum}) / ${count}`.as('lat'),
+      lng: sql`sum(${parts.lngSum}) / ${count}`.as('lng'),
     })
     .from(parts)
     .groupBy(parts.cell)
     .having(sql`${count} > 0`)
+    .as('cell_count');
+  // Parsing one JSON value takes less event-loop time than mapping each row.
+  const query = db
+    .select({ cells: sql<(TreeCluster & { cell: string })[] | null>`json_agg(cell_count)` })
+    .from(cellCounts)
     .prepare('tree_counts_by_cell');
 
-  return (viewerId: string, box: Box, speciesIds: string[] | null) => {
+  return async function countTreesByCell(viewerId: string, box: Box, speciesIds: string[] | null) {
     const length = TALLY_LENGTHS.findLast((candidate) => coverSize(box, candidate) <= MOST_CELLS)!;
-    return query.execute({
+    const [result] = await query.execute({
       viewerId,
       speciesIds,
       length,
       kinds: speciesIds ?? [ALL_SPECIES],
       cells: cellsCovering(box, length),
     });
+    return result?.cells ?? [];
   };
 }
 

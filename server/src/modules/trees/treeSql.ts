@@ -1,6 +1,7 @@
 import { DAY_MS } from '@frutear/core/time';
 import { FADE_AFTER_DAYS } from '@frutear/core/trees';
 import { sql } from 'drizzle-orm';
+import { matchAnyText } from '../../db/arrayMatch';
 import { trees } from '../../db/schema/trees';
 import { earlier } from '../../services/clock';
 
@@ -10,7 +11,7 @@ export const CELL_LENGTH = 6;
 export const viewer = sql.placeholder('viewerId');
 
 export const betweenLatitudes = sql`${trees.lat} between ${sql.placeholder('south')} and ${sql.placeholder('north')}`;
-export const inCells = sql`${trees.cell} = any(${sql.placeholder('cells')})`;
+export const inCells = matchAnyText(trees.cell, 'cells');
 
 const speciesIds = sql`${sql.placeholder('speciesIds')}::text[]`;
 /** Null `speciesIds` means every species. */
