@@ -21,13 +21,14 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: GROUND },
   },
   web: { output: 'single', favicon: asset('favicon.png'), themeColor: GREEN },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     [
@@ -41,6 +42,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Frutear reads your location when you tap GPS, confirm a tree or walk together.',
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

@@ -2,6 +2,7 @@ import {
   expectThread,
   getButton,
   getHeading,
+  getImage,
   getText,
   offsetFromCenter,
   pressButton,
@@ -140,4 +141,13 @@ test('an open Tree detail is cleared when the tree is hidden', async ({
   await expect(getHeading(page, 'Banana')).toBeVisible();
   await backend.sendReports(await createUsers(backend, 3), 'tree', tree.id);
   await expect(getHeading(page, "This tree isn't on the map")).toBeVisible();
+});
+
+test("a hidden tree leaves an open walk's route", async ({ backend, openApp, user, otherUser }) => {
+  const walk = await backend.createWalk(otherUser, { guests: [user] });
+  const page = await openApp(user, `walks/${walk.id}`);
+  await expect(getImage(page, 'Stop 1: Banana')).toBeVisible();
+  await backend.sendReports(await createUsers(backend, 3), 'tree', walk.treeIds[0]);
+  await expect(getText(page, 'Tree unavailable')).toBeVisible();
+  await expect(getImage(page, 'Stop 1: Banana')).toBeHidden();
 });

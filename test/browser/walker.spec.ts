@@ -152,3 +152,10 @@ test('a denied location permission shows a toast and the map keeps working', asy
   await pressMapAtOffset(page, 100, 100);
   await expect(getButton(page, 'Skip')).toBeVisible();
 });
+
+test('Find my walker returns the camera to an off-screen avatar', async ({ openApp, user }) => {
+  const page = await openApp(user);
+  await page.locator('.leaflet-container').press('Shift+ArrowLeft');
+  await pressButton(page, 'Find my walker');
+  await expect(getImage(page, 'Your walker')).toBeInViewport({ ratio: 1 });
+});

@@ -3,9 +3,9 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { refreshQueries, refreshVisibleContent } from '../lib/cache/queryClient';
-import { queryKeys } from '../lib/cache/queryKeys';
 import {
   addCachedMessage,
+  refreshTree,
   refreshWalk,
   removeCachedMessage,
   updateCachedWalk,
@@ -39,7 +39,7 @@ function bindCacheEvents(socket: RealtimeSocket, queryClient: QueryClient) {
     removeCachedMessage(queryClient, walkId, messageId),
   );
   socket.on('walk:changed', ({ walkId }) => void refreshWalk(queryClient, walkId));
-  socket.on('tree:changed', () => void refreshQueries(queryClient, queryKeys.trees));
+  socket.on('tree:changed', ({ treeId }) => refreshTree(queryClient, treeId));
   socket.on('species:changed', () => void refreshQueries(queryClient));
   socket.on('refresh', () => void refreshVisibleContent(queryClient));
 }

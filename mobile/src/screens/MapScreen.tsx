@@ -81,7 +81,7 @@ export function MapScreen() {
         <OwnWalker />
       </TileMap>
       <MapTopControls treesInView={treesInView} />
-      <MapBottomControls onMarkTree={() => navigation.navigate('MarkTree')} />
+      <MapBottomControls viewport={viewport} onMarkTree={() => navigation.navigate('MarkTree')} />
     </Column>
   );
 }

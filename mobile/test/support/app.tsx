@@ -30,7 +30,10 @@ afterEach(async () => {
 
 export function launchApp(path = '') {
   Linking.getInitialURL.mockResolvedValue(`frutear://app/${path}`);
-  render(<App services={{ location: deviceLocation }} />);
+  // A string outside <Text> crashes on a phone, and renders without complaint in a browser.
+  render(<App services={{ location: deviceLocation }} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
 }
 
 export async function launchSignedIn(path = '') {

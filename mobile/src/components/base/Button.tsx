@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ colours, radius, shadow, size, space }) 
   primary: { backgroundColor: colours.primary },
   secondary: { backgroundColor: colours.surface, borderWidth: 1, borderColor: colours.controlLine },
   danger: { backgroundColor: colours.dangerSoft },
-  text: { minHeight: size.target },
+  text: { minHeight: size.target, paddingHorizontal: space.sm },
   plain: {},
   floating: {
     backgroundColor: colours.floating,

@@ -38,7 +38,13 @@ export function Screen({
             label={t('common.back')}
             onPress={onBack ?? navigation.goBack}
           />
-          <Typography variant="heading" aria-level={1} numberOfLines={1} fillsRow>
+          <Typography
+            variant="heading"
+            aria-level={1}
+            numberOfLines={2}
+            fillsRow
+            style={styles.title}
+          >
             {title}
           </Typography>
           {actions}
@@ -100,6 +106,7 @@ const useStyles = createThemedStyles(({ colours, space }) => ({
   screen: { flex: 1, backgroundColor: colours.background },
   headerBar: { backgroundColor: colours.surface, borderBottomWidth: 1, borderColor: colours.line },
   header: { ...contentColumn, minHeight: 56, paddingHorizontal: space.xs },
+  title: { lineHeight: 23 },
   tabHeader: { ...contentColumn, minHeight: 60, paddingTop: space.md },
   toolbar: { ...contentColumn, paddingTop: space.md - 4, paddingBottom: space.xs },
   body: { ...contentColumn, gap: space.md, paddingTop: space.md - 4 },

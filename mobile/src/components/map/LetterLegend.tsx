@@ -17,7 +17,6 @@ export function LetterLegend({ trees }: { trees: TreeMarker[] }) {
   if (entries.length === 0) return null;
   return (
     <ScrollView
-      horizontal
       role="group"
       aria-label={t('map.legend')}
       tabIndex={0}
@@ -36,19 +35,21 @@ export function LetterLegend({ trees }: { trees: TreeMarker[] }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colours, radius, shadow, size, space }) => ({
+const useStyles = createThemedStyles(({ colours, radius, shadow, space }) => ({
   legend: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    maxHeight: 100,
     backgroundColor: colours.surface,
     borderRadius: radius.panel,
     boxShadow: shadow.card,
   },
   entries: {
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: size.target,
-    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md - 4,
+    paddingHorizontal: space.md - 4,
+    paddingVertical: space.sm,
   },
   entry: { flexShrink: 0 },
 }));

@@ -1,23 +1,37 @@
+import { boxHolds } from '@frutear/core/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { Failure } from '../../lib/errors';
-import { ZOOM } from '../../lib/map/viewport';
+import { getQueryBox, type Viewport, ZOOM } from '../../lib/map/viewport';
 import { saveLastFix } from '../../stores/lastFix';
 import { requestCamera } from '../../stores/map';
-import { finishTrip, setWalkerPosition, useTripStore, useWalkerStore } from '../../stores/walker';
+import {
+  finishTrip,
+  getWalkerPosition,
+  setWalkerPosition,
+  useTripStore,
+  useWalkerStore,
+} from '../../stores/walker';
 import { size, space } from '../../styles/tokens/spacing';
 import { Button } from '../base/Button';
 import { MapChip } from './MapChip';
 import { MapOverlay, MapOverlayRow } from './MapOverlay';
 
-export function MapBottomControls({ onMarkTree }: { onMarkTree: () => void }) {
+export function MapBottomControls({
+  viewport,
+  onMarkTree,
+}: {
+  viewport: Viewport | undefined;
+  onMarkTree: () => void;
+}) {
   const { t } = useTranslation();
   const { location } = useServices();
   const isOnline = useIsOnline();
   const isWalking = useTripStore((state) => state.path !== null);
-  const hasMoved = useWalkerStore((state) => state.hasMoved);
+  const { hasMoved, position } = useWalkerStore();
+  const isWalkerOffScreen = viewport && !boxHolds(getQueryBox(viewport.bounds, 0), position);
 
   const gpsMutation = useMutation({
     async mutationFn() {
@@ -42,6 +56,15 @@ export function MapBottomControls({ onMarkTree }: { onMarkTree: () => void }) {
             icon="skip-next"
             label={t('map.skip')}
             onPress={finishTrip}
+          />
+        )}
+        {isWalkerOffScreen && (
+          <Button
+            shape="pill"
+            variant="floating"
+            icon="walk"
+            label={t('map.findWalker')}
+            onPress={() => requestCamera({ center: getWalkerPosition(), zoom: ZOOM.street })}
           />
         )}
       </MapOverlayRow>

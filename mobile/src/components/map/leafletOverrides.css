@@ -9,3 +9,8 @@ div.leaflet-container {
 .pixel-tiles img {
   image-rendering: pixelated;
 }
+
+/* Leaflet's additive blending draws bright seams between tiles at fractional zoom levels. */
+div.leaflet-container img.leaflet-tile {
+  mix-blend-mode: normal;
+}

@@ -1,9 +1,11 @@
 import { DEFAULT_AVATAR } from '@frutear/core/avatar';
 import { NICKNAME_LENGTH } from '@frutear/core/profile';
+import { cleanLine } from '@frutear/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useProfileMutation } from '../../hooks/account/useProfile';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { validatePublicText } from '../../lib/textValidation';
 import { Button } from '../base/Button';
 import { Column, Row } from '../base/Layout';
@@ -11,6 +13,11 @@ import { Footer, ScrollBody, Toolbar } from '../base/Screen';
 import { AvatarIcon } from '../base/SpriteIcons';
 import { TextField } from '../base/TextField';
 import { AvatarPicker } from './AvatarPicker';
+
+function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
+  useDiscardGuard(hasUnsavedInput);
+  return null;
+}
 
 export function AvatarForm({
   submitLabel,
@@ -34,6 +41,12 @@ export function AvatarForm({
 
   return (
     <>
+      {/* The first setup runs outside the navigator, and has no Back. */}
+      {user.avatar && (
+        <DiscardGuard
+          hasUnsavedInput={cleanLine(nickname) !== user.nickname && !mutation.isPending}
+        />
+      )}
       <Toolbar>
         <Row gap="md">
           <AvatarIcon avatar={avatar} scale={4.5} />

@@ -3,10 +3,12 @@ import { advanceStopProgress, INITIAL_STOP_PROGRESS } from '@frutear/core/stopPr
 import type { Walk } from '@frutear/core/walks';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/species/useCatalogue';
 import { useTree } from '../../hooks/trees/useTree';
 import { formatDistance } from '../../lib/format/units';
 import { setStopProgress, useStopProgressStore } from '../../stores/sharing';
+import { size } from '../../styles/tokens/spacing';
 import { Button } from '../base/Button';
 import { Row } from '../base/Layout';
 import { ListRow } from '../base/ListRow';
@@ -15,7 +17,10 @@ import { ConfirmTreeButton } from '../trees/ConfirmTreeButton';
 
 function StopConfirmation({ treeId }: { treeId: string }) {
   const { data: tree } = useTree(treeId);
-  return tree && <ConfirmTreeButton tree={tree} />;
+  // The reserved height keeps the map from resizing when the tree loads.
+  return (
+    <View style={{ minHeight: size.control }}>{tree && <ConfirmTreeButton tree={tree} />}</View>
+  );
 }
 
 /** `position` is the user's GPS position, or null while not sharing. */

@@ -39,7 +39,7 @@ export function SharingBanner({ walkId }: { walkId: string }) {
 
   return (
     <View style={{ backgroundColor: colours.primarySoft }}>
-      <Row style={[contentColumn, { paddingRight: 0 }]}>
+      <Row style={contentColumn}>
         <Icon name="access-point" />
         <Typography variant="label" colour="accent" fillsRow>
           {t('together.banner')}

@@ -2,7 +2,7 @@ import { meetingPoint } from '@frutear/core/walkRules';
 import type { Walk } from '@frutear/core/walks';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
@@ -36,6 +36,13 @@ export function TogetherTab({ walk }: { walk: Walk }) {
   const isSharing = useSharingStore((store) => store.walkId === walk.id);
   const position = useLastFixStore((store) => (isSharing ? store.fix : null));
 
+  // The camera is fitted to the first fix only, so that later fixes do not undo the user's panning.
+  const hasPosition = position !== null;
+  const fitPoints = useMemo(() => {
+    const { fix } = useLastFixStore.getState();
+    return hasPosition && fix ? [...walk.path, fix] : walk.path;
+  }, [walk.path, hasPosition]);
+
   return (
     <>
       {isSharing && isFocused && <WakeLock />}
@@ -45,6 +52,7 @@ export function TogetherTab({ walk }: { walk: Walk }) {
           meet={meetingPoint(walk)}
           stops={walk.stops}
           path={walk.path}
+          fitPoints={fitPoints}
           onStopPress={(treeId) => navigation.navigate('Tree', { treeId })}
         >
           <CompanionLayer walk={walk} />

@@ -97,7 +97,7 @@ export const errorTexts = defineTexts<Record<FailureCode, string>>(
     too_many_guesses: 'Houve códigos errados demais para este e-mail.',
     mail_unavailable: 'Não conseguimos enviar o e-mail agora. Tente de novo em instantes.',
     no_route: 'Não achamos um caminho a pé.',
-    own_tree: 'Você marcou esta árvore; quem confirma são os outros.',
+    own_tree: 'Outras pessoas confirmam suas árvores.',
     duplicate_tree: 'Já existe uma árvore dessa fruta marcada a menos de 5 m.',
     already_confirmed: 'Você confirmou esta árvore nos últimos 7 dias.',
     too_far: 'Chegue a menos de 50 m.',

@@ -23,7 +23,7 @@ export const guidanceTexts = defineTexts(
   },
   {
     title: 'Guia de colheita',
-    link: 'Como colher com cuidado',
+    link: 'Colha com cuidado',
     summary:
       'Colha pouco, com a mão, sem quebrar galhos. Deixe frutas para os outros e para os pássaros, e lave antes de comer.',
     privateLand: {

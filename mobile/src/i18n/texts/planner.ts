@@ -80,7 +80,7 @@ export const plannerTexts = defineTexts(
     selectedCount: '{{selected}} de {{max}} paradas',
     stopsHint: 'Toque nas árvores do mapa ou da lista.',
     suggest: 'Sugerir rota',
-    shortest: 'Ordem mais curta',
+    shortest: 'Encurtar',
     addStop: 'Adicionar {{name}}',
     moveUp: 'Subir a parada {{number}}',
     moveDown: 'Descer a parada {{number}}',

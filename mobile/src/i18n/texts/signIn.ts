@@ -35,7 +35,7 @@ export const signInTexts = defineTexts(
     invalidEmail: 'Digite um e-mail, como voce@exemplo.com.',
     didYouMean: 'Você quis dizer {{email}}?',
     sendCode: 'Receber um código',
-    noPassword: 'Sem senha. Enviamos 6 dígitos por e-mail.',
+    noPassword: 'Sem senha. Você recebe 6 dígitos.',
     checkEmail: 'Veja seu e-mail',
     sentTo: 'Enviamos um código para',
     validFor_one: 'Ele vale por mais 1 minuto.',

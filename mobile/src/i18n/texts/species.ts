@@ -24,7 +24,7 @@ export const speciesTexts = defineTexts(
   },
   {
     seasonSummary: 'Dando fruta em {{month}} em {{city}}, a até 2 km do seu avatar.',
-    nearest: 'a mais perto a {{distance}}',
+    nearest: 'a partir de {{distance}}',
     nothingFruiting: 'Nada dando fruta por perto neste mês.',
     nothingFruitingHint: 'Caminhe para outro lugar do mapa ou marque uma árvore que você conhece.',
     catalogue: 'Todas as frutas',

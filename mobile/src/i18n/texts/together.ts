@@ -34,7 +34,7 @@ export const togetherTexts = defineTexts(
     explanationTitle: 'Compartilhar sua posição?',
     explanation:
       'Só quem está neste passeio e também compartilha vê onde você está, e você vê essas pessoas. Pausa quando você sai do app e termina às {{time}}, ou quando você tocar em Parar. As posições nunca são guardadas.',
-    start: 'Compartilhar minha posição',
+    start: 'Compartilhar posição',
     banner: 'Compartilhando sua posição',
     stop: 'Parar',
     stopped: 'Sua posição não está mais sendo compartilhada.',

@@ -54,9 +54,11 @@ export function createQueryClient() {
 }
 
 function shouldPersistQuery(query: Query): boolean {
-  const isInUse =
-    query.isActive() || Date.now() - query.state.dataUpdatedAt < UNUSED_QUERY_LIFETIME_MS;
-  return query.meta?.isPersisted === true && query.state.data !== undefined && isInUse;
+  const { data, dataUpdatedAt } = query.state;
+  if (!query.meta?.isPersisted || !data || typeof data !== 'object') return false;
+  const isUnjoinedWalk = 'attending' in data && !data.attending;
+  const isExpired = !query.isActive() && Date.now() - dataUpdatedAt > UNUSED_QUERY_LIFETIME_MS;
+  return !isUnjoinedWalk && !isExpired;
 }
 
 const isThread = (data: object): data is Thread => 'afterSeq' in data;

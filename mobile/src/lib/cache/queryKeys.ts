@@ -23,6 +23,7 @@ export const queryKeys = {
 
   walkLists: ['walks', 'list'],
   getWalkListKey: (filter: string, point?: Point) => ['walks', 'list', filter, point],
+  walkDetails: ['walks', 'detail'],
   getWalkKey: (walkId: string) => ['walks', 'detail', walkId],
 
   threads: ['threads'],

@@ -36,6 +36,17 @@ export async function refreshWalk(queryClient: QueryClient, walkId: string) {
   await refreshQueries(queryClient, queryKeys.getWalkKey(walkId));
 }
 
+/** Refetches the tree queries, and each cached walk that has `treeId` as a stop. */
+export function refreshTree(queryClient: QueryClient, treeId: string) {
+  void refreshQueries(queryClient, queryKeys.trees);
+  for (const [, walk] of queryClient.getQueriesData<CachedWalk>({
+    queryKey: queryKeys.walkDetails,
+  })) {
+    if (walk && walk.status !== 'hidden' && walk.treeIds.includes(treeId))
+      void refreshWalk(queryClient, walk.id);
+  }
+}
+
 export function addCachedMessage(queryClient: QueryClient, message: Message) {
   const queryKey = queryKeys.getThreadKey(message.walkId);
   const thread = queryClient.getQueryData<Thread>(queryKey);
