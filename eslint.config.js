@@ -42,6 +42,11 @@ const heavyImports = [
   { name: '@expo/vector-icons', message: 'Use components/base/Icon.' },
 ];
 
+const NON_TEXT_ELEMENT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^Typography$/])';
+const STRING_CHILD =
+  ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type="Literal"])';
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'data', 'dev/data', 'test-results']),
   expo,
@@ -83,6 +88,10 @@ export default defineConfig([
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours live in styles/tokens.',
+        },
+        {
+          selector: `${NON_TEXT_ELEMENT} > ${STRING_CHILD}`,
+          message: 'A string outside a text component throws on iOS and Android.',
         },
       ],
     },

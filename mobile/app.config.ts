@@ -42,7 +42,6 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Frutear reads your location when you tap GPS, confirm a tree or walk together.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

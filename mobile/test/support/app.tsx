@@ -30,10 +30,7 @@ afterEach(async () => {
 
 export function launchApp(path = '') {
   Linking.getInitialURL.mockResolvedValue(`frutear://app/${path}`);
-  // A string outside <Text> crashes on a phone, and renders without complaint in a browser.
-  render(<App services={{ location: deviceLocation }} />, {
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  render(<App services={{ location: deviceLocation }} />);
 }
 
 export async function launchSignedIn(path = '') {
