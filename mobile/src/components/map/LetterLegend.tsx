@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({ colours, radius, shadow, space }) => ({
   legend: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    maxHeight: 100,
+    maxHeight: 116,
     backgroundColor: colours.surface,
     borderRadius: radius.panel,
     boxShadow: shadow.card,

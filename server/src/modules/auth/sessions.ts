@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@frutear/core/time';
 import DataLoader from 'dataloader';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { matchAnyText } from '../../db/arrayMatch';
 import type { Queryable, Transaction } from '../../db/connection';
 import { sessions } from '../../db/schema/accounts';
