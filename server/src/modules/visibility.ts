@@ -30,12 +30,19 @@ export const walkerCountsFor = (viewer: Person, walker: Person) =>
 
 export const treeOnMap = sql`(${trees.status} = 'visible')`;
 
-/** Trees that others may see and this viewer has chosen not to. */
-export const treeShunnedBy = (viewer: Person) =>
-  sql`(${trees.authorId} = any(${blockedBy(viewer)}) or ${trees.id} = any(${reportedBy(viewer)}))`;
+const matchBlockedTrees = (viewer: Person) => sql`(${trees.authorId} = any(${blockedBy(viewer)}))`;
+const matchReportedTrees = (viewer: Person) => sql`(${trees.id} = any(${reportedBy(viewer)}))`;
 
 export const treeVisibleTo = (viewer: Person) =>
-  sql<boolean>`(${treeOnMap} and ${treeShunnedBy(viewer)} is not true)`;
+  sql<boolean>`(${treeOnMap} and (${matchBlockedTrees(viewer)} or ${matchReportedTrees(viewer)}) is not true)`;
+
+/** The trees on the map that `treeVisibleTo` excludes, as disjoint conditions that each fit an index. */
+export function partitionExcludedTrees(viewer: Person) {
+  return {
+    blocked: sql`(${treeOnMap} and ${matchBlockedTrees(viewer)})`,
+    reportedOnly: sql`(${treeOnMap} and ${matchReportedTrees(viewer)} and ${matchBlockedTrees(viewer)} is not true)`,
+  };
+}
 
 const walkWelcomes = (viewer: Person) =>
   sql`(${walkerVisibleTo(viewer, walks.organiserId)} and ${walks.id} <> all(${reportedBy(viewer)}))`;

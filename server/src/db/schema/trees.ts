@@ -65,6 +65,10 @@ export const trees = pgTable(
         tree.authorId,
       )
       .where(sql`${tree.status} = 'visible'`),
+    // Covers the subtraction of blocked authors' trees from cluster counts.
+    index('trees_on_map_by_author')
+      .on(tree.authorId, tree.geohash, tree.lat, tree.lng, tree.speciesId)
+      .where(sql`${tree.status} = 'visible'`),
     index('trees_by_author').on(tree.authorId, tree.createdAt),
     uniqueIndex('trees_by_photo')
       .on(tree.photoId)

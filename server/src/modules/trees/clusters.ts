@@ -1,11 +1,11 @@
 import { groupByGrid, mergeCluster } from '@frutear/core/clusters';
 import type { Box } from '@frutear/core/geo';
 import type { TreeCluster } from '@frutear/core/trees';
-import { and, sql } from 'drizzle-orm';
+import { and, type SQL, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/connection';
 import { trees, treeTallies } from '../../db/schema/trees';
 import { boxWidth, cellsCovering, coverSize } from '../places/geohashCover';
-import { treeOnMap, treeShunnedBy } from '../visibility';
+import { partitionExcludedTrees } from '../visibility';
 import { ALL_SPECIES, TALLY_LENGTHS } from './tallies';
 import { ofSpecies, viewer } from './treeSql';
 
@@ -14,7 +14,7 @@ const CLUSTERS_ALONG_A_VIEW = 9;
 
 /** Counts the trees that a viewer sees in each geohash cell that touches a box. */
 export function createCellCounter(db: Queryable) {
-  const everyones = db
+  const totalCounts = db
     .select({
       cell: treeTallies.cell,
       count: treeTallies.count,
@@ -25,16 +25,21 @@ export function createCellCounter(db: Queryable) {
     .where(
       sql`${treeTallies.kind} = any(${sql.placeholder('kinds')}) and ${treeTallies.cell} = any(${sql.placeholder('cells')})`,
     );
-  const lessTheShunned = db
-    .select({
-      cell: sql<string>`left(${trees.geohash}, ${sql.placeholder('length')})`,
-      count: sql<number>`-1`,
-      latSum: sql<number>`-${trees.lat}`,
-      lngSum: sql<number>`-${trees.lng}`,
-    })
-    .from(trees)
-    .where(and(treeOnMap, treeShunnedBy(viewer), ofSpecies));
-  const parts = everyones.unionAll(lessTheShunned).as('parts');
+  const selectNegativeCounts = (condition: SQL) =>
+    db
+      .select({
+        cell: sql<string>`left(${trees.geohash}, ${sql.placeholder('length')})`,
+        count: sql<number>`-1`,
+        latSum: sql<number>`-${trees.lat}`,
+        lngSum: sql<number>`-${trees.lng}`,
+      })
+      .from(trees)
+      .where(and(condition, ofSpecies));
+  const { blocked, reportedOnly } = partitionExcludedTrees(viewer);
+  const parts = totalCounts
+    .unionAll(selectNegativeCounts(blocked))
+    .unionAll(selectNegativeCounts(reportedOnly))
+    .as('parts');
   const count = sql<number>`sum(${parts.count})::int`;
   const cellCounts = db
     .select({
