@@ -17,7 +17,7 @@ import { seasonRoutes, speciesRoutes } from './routes/species';
 import { tileRoutes } from './routes/tiles';
 import { treeRoutes } from './routes/trees';
 import { planningRoutes, walkRoutes } from './routes/walks';
-import { webAppRoutes } from './routes/webApp';
+import { createWebAppRouter } from './routes/webApp';
 
 export function createHttpApp(modules: Modules) {
   const { config, clock, log } = modules.context;
@@ -29,7 +29,7 @@ export function createHttpApp(modules: Modules) {
     .disable('x-powered-by');
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), compression());
   app.get('/', (_req, res) => res.redirect('/app'));
-  app.use('/app', webAppRoutes(config));
+  app.use('/app', createWebAppRouter(config));
 
   // Any origin may call: there are no cookies, so a page can do nothing without a token.
   app.use(
