@@ -154,3 +154,15 @@ test("Share copies the walk's link", async ({ backend, openApp, user }) => {
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(`${backend.url}/app/walks/${walk.id}`);
 });
+
+test('a long title without spaces does not cover the menu', async ({
+  backend,
+  openApp,
+  user,
+  otherUser,
+}) => {
+  const walk = await backend.createWalk(otherUser, { title: 'W'.repeat(60) });
+  const page = await openApp(user, `walks/${walk.id}`);
+  await pressButton(page, 'More options');
+  await expect(getButton(page, 'Report')).toBeVisible();
+});

@@ -89,7 +89,8 @@ export async function createWorld(moreSettings = {}) {
         smtp.stop(),
         tiles.stop(),
         database.drop(),
-        rm(dataDir, { recursive: true, force: true }),
+        // A tile whose request was aborted can still be written to `dataDir`.
+        rm(dataDir, { recursive: true, force: true, maxRetries: 5 }),
       ]);
     },
   };

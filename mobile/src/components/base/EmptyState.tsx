@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
           {message}
         </Typography>
       ) : null}
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </Column>
   );
 }
@@ -62,6 +62,7 @@ const useStyles = createThemedStyles(({ colours, radius, size, space }) => ({
     width: '100%',
     padding: space.md,
   },
+  actions: { marginTop: space.sm },
   disc: {
     width: 56,
     height: 56,

@@ -6,6 +6,9 @@ type TextVariant = keyof Theme['typography'];
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { brand: 1, title: 1, heading: 2 };
 
+// Browsers need the width bounds to break a word that is longer than its container.
+const WRAPPING_STYLE = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
   colour?: ColourName;
@@ -31,7 +34,8 @@ export function Typography({
       aria-level={headingLevel}
       style={[
         typography[variant],
-        { color: colours[colour ?? defaultColour], flexShrink: 1 },
+        WRAPPING_STYLE,
+        { color: colours[colour ?? defaultColour] },
         isCentered && { textAlign: 'center' },
         fillsRow && { flex: 1 },
         style,

@@ -1,19 +1,20 @@
 import type { Walk } from '@frutear/core/walks';
 import { threadIsOpen } from '@frutear/core/walkState';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useReadReceipt } from '../../hooks/messages/useReadReceipt';
 import { useThread } from '../../hooks/messages/useThread';
 import { useClockValue } from '../../hooks/useClockValue';
 import { getServerTimeMs } from '../../lib/serverTime';
+import { useOutboxStore } from '../../stores/outbox';
 import { Callout } from '../base/Callout';
+import { EmptyState } from '../base/EmptyState';
 import { KeyboardResizingView } from '../base/KeyboardViews';
 import { QueryFallback } from '../base/QueryFallback';
 import { Footer } from '../base/Screen';
-import { EmptyState } from '../base/EmptyState';
 import { Composer } from './Composer';
 import { MessageList, type MessageListHandle } from './MessageList';
-import { useRef } from 'react';
-import { useOutboxStore } from '../../stores/outbox';
 
 export function MessagesTab({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
@@ -32,13 +33,19 @@ export function MessagesTab({ walk }: { walk: Walk }) {
 
   return (
     <KeyboardResizingView style={{ flex: 1 }}>
-      {isEmpty && !query.data && <QueryFallback query={query} />}
-      {isEmpty && query.data && (
-        <EmptyState
-          icon="message-outline"
-          title={t('messages.empty')}
-          message={isOpen ? t('messages.emptyHint') : undefined}
-        />
+      {isEmpty && (
+        // A ScrollView shrinks, so the open keyboard cannot push the composer off a small screen.
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          {query.data ? (
+            <EmptyState
+              icon="message-outline"
+              title={t('messages.empty')}
+              message={isOpen ? t('messages.emptyHint') : undefined}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </ScrollView>
       )}
       {!isEmpty && (
         <MessageList

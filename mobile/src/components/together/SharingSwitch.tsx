@@ -1,3 +1,4 @@
+import { FADES_AFTER_MS } from '@frutear/core/presence';
 import type { Walk } from '@frutear/core/walks';
 import { useTranslation } from 'react-i18next';
 import { useSharingSwitch } from '../../hooks/sharing/useSharingSwitch';
@@ -8,7 +9,6 @@ import { formatDay, formatTime, formatZoneSuffix } from '../../lib/format/dates'
 import { useLastFixStore } from '../../stores/lastFix';
 import { useConnectedSocket } from '../../stores/realtime';
 import { SwitchRow } from '../base/SwitchRow';
-import { FADES_AFTER_MS } from '@frutear/core/presence';
 
 export function SharingSwitch({ walk }: { walk: Walk }) {
   const { t } = useTranslation();
