@@ -1,7 +1,8 @@
 import { matchesSearch } from '@frutear/core/species';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue, useCatalogueQuery } from '../../hooks/species/useCatalogue';
+import { useAppLocale } from '../../hooks/useAppLocale';
 import { EmptyState } from '../base/EmptyState';
 import { ItemList } from '../base/ItemList';
 import { KeyboardResizingView } from '../base/KeyboardViews';
@@ -15,6 +16,11 @@ export function SpeciesSearchList({ onSelect }: { onSelect: (speciesId: string) 
   const { t } = useTranslation();
   const query = useCatalogueQuery();
   const { allSpecies, getSpeciesName } = useCatalogue();
+  const locale = useAppLocale();
+  const sortedSpecies = useMemo(() => {
+    const collator = new Intl.Collator(locale);
+    return [...allSpecies].sort((a, b) => collator.compare(a.names[locale], b.names[locale]));
+  }, [allSpecies, locale]);
   const [searchText, setSearchText] = useState('');
   if (!query.data) return <QueryFallback query={query} />;
   return (
@@ -31,7 +37,7 @@ export function SpeciesSearchList({ onSelect }: { onSelect: (speciesId: string) 
         />
       </Toolbar>
       <ItemList
-        data={allSpecies.filter((species) => matchesSearch(species, searchText))}
+        data={sortedSpecies.filter((species) => matchesSearch(species, searchText))}
         renderItem={({ item }) => (
           <LinkRow
             leading={<FruitIcon speciesId={item.id} />}

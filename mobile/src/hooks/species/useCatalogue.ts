@@ -16,17 +16,14 @@ export function useCatalogueQuery() {
   });
 }
 
-/** Species look-ups in the app's locale. `allSpecies` is sorted by name. */
+/** Species look-ups in the app's locale. */
 export function useCatalogue() {
   const { t } = useTranslation();
   const locale = useAppLocale();
   const { data } = useCatalogueQuery();
   return useMemo(() => {
     const speciesById = new Map(data?.species.map((species) => [species.id, species]));
-    const collator = new Intl.Collator(locale);
-    const allSpecies = [...speciesById.values()]
-      .filter(({ active }) => active)
-      .sort((a, b) => collator.compare(a.names[locale], b.names[locale]));
+    const allSpecies = [...speciesById.values()].filter(({ active }) => active);
     return {
       allSpecies,
       findSpecies: (speciesId: string) => speciesById.get(speciesId),

@@ -1,7 +1,7 @@
 import type { Point } from '@frutear/core/geo';
 import { type OfferedTree, type RoutePlan, type Stop, WALK_LIMITS } from '@frutear/core/walks';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/base/Button';
@@ -36,6 +36,7 @@ const getStopPoints = (stops: Stop[]): Point[] => stops.filter((stop) => stop.av
 export function StopsStep({ draftId, draft }: PlannerStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { getSpeciesName } = useCatalogue();
   const { route, stops, hasInvalidStops } = useDraftRoute(draft);
   const serverError = useServerFieldError(draftId)('treeIds');
@@ -55,6 +56,9 @@ export function StopsStep({ draftId, draft }: PlannerStepProps) {
   const nearestTrees = useMemo(() => offer?.trees.slice(0, INITIAL_FIT_TREE_COUNT), [offer]);
 
   function applyRoutePlan(plan: RoutePlan) {
+    // Seeds the route query, which would otherwise request the same route again.
+    const plannedTreeIds = plan.stops.map(({ treeId }) => treeId);
+    queryClient.setQueryData(queryKeys.getRoutePlanKey(draft.meet, plannedTreeIds), plan);
     setStops(plan.stops);
     setFittedStops(getStopPoints(plan.stops));
   }
