@@ -292,3 +292,12 @@ test('publishing again after a lost response creates one walk, with the later ed
   await expect(getButton(page, 'Edit walk')).toBeVisible();
   expect((await user.get('/me/walks')).walks).toMatchObject([{ title: 'Second attempt' }]);
 });
+
+test('a discarded draft is not restored', async ({ openApp, user }) => {
+  const page = await openPlanner(openApp, user);
+  await getField(page, 'Title').fill('Half planned');
+  await pressButton(page, 'Discard draft');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Create');
+  await expect(getField(page, 'Title')).toHaveValue('Harvest walk');
+});

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { createSessionStore } from './persistence';
 
 export interface DialogAction {
@@ -22,6 +23,14 @@ export const useDialogStore = createSessionStore<{ dialog: Dialog | null; isOpen
 
 export function showDialog(dialog: Dialog) {
   useDialogStore.setState({ dialog, isOpen: true });
+}
+
+export function showDiscardDialog(onDiscard: () => void) {
+  showDialog({
+    title: t('common.discardTitle'),
+    actions: [{ label: t('common.discard'), variant: 'danger', onPress: onDiscard }],
+    dismissLabel: t('common.keepEditing'),
+  });
 }
 
 export function closeDialog() {

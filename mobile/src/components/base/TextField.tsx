@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { Callout } from './Callout';
@@ -31,7 +31,7 @@ export function Input({
   isInvalid,
   style,
   ...inputProps
-}: TextInputProps & { isInvalid?: boolean; ref?: Ref<TextInput> }) {
+}: TextInputProps & { isInvalid?: boolean }) {
   const styles = useStyles();
   const { colours } = useTheme();
   return (

@@ -27,7 +27,7 @@ export function MessageBubble({ text, waveCode, isOwn, caption, onPress }: Messa
   const { colours } = useTheme();
   const side = isOwn ? 'own' : 'other';
   const palette = PALETTES[waveCode ? 'wave' : side];
-  // A plain Pressable: Touchable's animated values slow down mounting rows during a fast scroll.
+  // A plain Pressable, so that rows mounted during a scroll create no animated values.
   return (
     <Pressable
       role={onPress && 'button'}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCatalogue } from '../../hooks/species/useCatalogue';
 import { ZOOM } from '../../lib/map/viewport';
-import { type MapFit, MARKER_Z_INDEX } from '../map/mapContract';
+import { MARKER_Z_INDEX } from '../map/mapContract';
 import { MapMarker } from '../map/MapMarker';
 import { MapPath } from '../map/MapPath';
 import { FruitDisc, TextDisc } from '../map/markerShapes';
@@ -13,7 +13,7 @@ import { PinMarker } from '../map/PinMarker';
 import { TileMap, type TileMapProps } from '../map/TileMap';
 
 const STOP_MARKER_SIZE = 54;
-const DEFAULT_PADDING = { top: 44, right: 30, bottom: 30, left: 30 };
+const FIT_PADDING = { top: 44, right: 30, bottom: 30, left: 30 };
 // Limits the zoom for a very short route.
 const MIN_FIT_RADIUS_M = 60;
 
@@ -51,7 +51,6 @@ interface RouteMapProps extends Omit<TileMapProps, 'label' | 'initialCamera' | '
   path: Point[] | undefined;
   /** The camera is fitted to these points and `meet`. Defaults to `path`. */
   fitPoints?: Point[];
-  fitPadding?: MapFit['padding'];
   onStopPress?: (treeId: string) => void;
 }
 
@@ -60,7 +59,6 @@ export function RouteMap({
   stops,
   path,
   fitPoints = path,
-  fitPadding = DEFAULT_PADDING,
   onStopPress,
   children,
   ...mapProps
@@ -71,8 +69,8 @@ export function RouteMap({
     const meetCorners = [-MIN_FIT_RADIUS_M, MIN_FIT_RADIUS_M].map((offsetM) =>
       offsetPoint({ lat, lng }, offsetM, offsetM),
     );
-    return { points: [...meetCorners, ...(fitPoints ?? [])], padding: fitPadding };
-  }, [lat, lng, fitPoints, fitPadding]);
+    return { points: [...meetCorners, ...(fitPoints ?? [])], padding: FIT_PADDING };
+  }, [lat, lng, fitPoints]);
 
   return (
     <TileMap

@@ -20,7 +20,7 @@ import { formatDuration } from '../../lib/format/units';
 import { getServerTimeMs } from '../../lib/serverTime';
 import { validatePublicText } from '../../lib/textValidation';
 import { getDraftLocalTime, getDraftSchedule, type WalkDraft } from '../../lib/walkDraft';
-import { showDialog } from '../../stores/dialog';
+import { showDiscardDialog } from '../../stores/dialog';
 import { setWalkDraft, updateWalkDraft } from '../../stores/drafts';
 
 const DURATION_STEP_MIN = 30;
@@ -53,14 +53,6 @@ export function DetailsStep({ draftId, draft }: PlannerStepProps) {
   function discardDraft() {
     navigation.goBack();
     setWalkDraft(draftId, undefined);
-  }
-
-  function showDiscardDialog() {
-    showDialog({
-      title: t('common.discardTitle'),
-      actions: [{ label: t('common.discard'), variant: 'danger', onPress: discardDraft }],
-      dismissLabel: t('common.keepEditing'),
-    });
   }
 
   return (
@@ -137,7 +129,11 @@ export function DetailsStep({ draftId, draft }: PlannerStepProps) {
           />
         </Field>
         {draft.isModified && (
-          <Button variant="text" label={t('planner.discardDraft')} onPress={showDiscardDialog} />
+          <Button
+            variant="text"
+            label={t('planner.discardDraft')}
+            onPress={() => showDiscardDialog(discardDraft)}
+          />
         )}
       </ScrollBody>
       <Footer>
